@@ -1,0 +1,86 @@
+import { RADIUS_FT } from './limits';
+import {
+  feetToMetres,
+  formatNumber,
+  metresIn,
+  metresToFeet,
+  type Units,
+} from './units';
+
+export type Parsed<Value> =
+  | { value: Value; fault?: undefined }
+  | { value?: undefined; fault: string };
+
+const LONGEST_NUMBER = 24;
+const WITH_UNIT = /^(.*?) ?(ft|feet|英尺|m|米)?$/;
+const THOUSANDS = /^[1-9]\d{0,2}([, '’]\d{3})+(\.\d*)?$/;
+const DOTTED_THOUSAND = /^[1-9]\.\d{3}$/;
+const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+
+const radiusIn = (units: Units, feet: number) =>
+  metresIn(units, feetToMetres(feet));
+
+/** One decimal of a metre is finer than a foot, so the text reads back as the same radius. */
+export const radiusText = (radiusFt: number, units: Units) =>
+  String(Number(radiusIn(units, radiusFt).toFixed(1)));
+
+export const radiusRange = (units: Units) =>
+  `${formatNumber(radiusIn(units, RADIUS_FT.min), 2)}–${formatNumber(
+    radiusIn(units, RADIUS_FT.max),
+    2,
+  )} ${units}`;
+
+function parseNumber(text: string): Parsed<number> {
+  if (DOTTED_THOUSAND.test(text)) {
+    const whole = text.replace('.', '');
+    return {
+      fault: `${text} could mean ${Number(
+        text,
+      )} or ${whole}. Type it without the dot.`,
+    };
+  }
+  if (THOUSANDS.test(text)) {
+    return { value: Number(text.replace(/[^\d.]/g, '')) };
+  }
+  return DECIMAL.test(text)
+    ? { value: Number(text.replace(',', '.')) }
+    : { fault: 'Type the radius as a number, such as 150' };
+}
+
+/** Reads a radius as people type it, and answers in whole feet. */
+export function parseRadius(typed: string, units: Units): Parsed<number> {
+  const outOfRange = { fault: `Radius must be ${radiusRange(units)}` };
+  const text = typed
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/。/g, '.')
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (text === '' || text.length > LONGEST_NUMBER) {
+    return outOfRange;
+  }
+  const [, digits = '', unit = units] = WITH_UNIT.exec(text) ?? [];
+  const number = parseNumber(digits);
+  if (number.fault !== undefined) {
+    return number;
+  }
+  const isMetric = unit === 'm' || unit === '米';
+  const feet = Number(
+    (isMetric ? metresToFeet(number.value) : number.value).toFixed(6),
+  );
+  return feet < RADIUS_FT.min || feet > RADIUS_FT.max
+    ? outOfRange
+    : { value: Math.round(feet) };
+}
+
+export function parseName(
+  typed: string,
+  what: string,
+  longest: number,
+): Parsed<string> {
+  const value = typed.replace(/\s+/g, ' ').trim();
+  const length = Array.from(value).length;
+  return length >= 1 && length <= longest
+    ? { value }
+    : { fault: `${what} must be 1–${longest} characters` };
+}
