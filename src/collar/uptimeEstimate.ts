@@ -1,0 +1,74 @@
+import { uptimeGap } from './fencesBle';
+import type { Timeline } from './timeline';
+
+const TOLERANCE_MS = 250;
+const SLOWEST_READ_MS = 2000;
+
+interface Reading {
+  /** The uptime less the timeline's time on arrival. */
+  offset: number;
+  /** The read's round trip: the value may be this much out of date. */
+  tripMs: number;
+}
+
+export type UptimeEstimate = ReturnType<typeof createUptimeEstimate>;
+
+/**
+ * Maps the collar's uptime onto the timeline. It errs towards an earlier uptime, so a frame
+ * expires early rather than late.
+ */
+export function createUptimeEstimate(timeline: Timeline) {
+  let anchor: Reading | null = null;
+  let unconfirmed: Reading | null = null;
+
+  const agree = (reading: Reading, earlier: Reading | null) =>
+    earlier !== null &&
+    Math.abs(uptimeGap(reading.offset, earlier.offset)) <=
+      TOLERANCE_MS + Math.max(reading.tripMs, earlier.tripMs);
+
+  function moveAnchor({ offset, tripMs }: Reading) {
+    const known = anchor?.offset ?? offset;
+    const collarAheadMs = uptimeGap(offset, known);
+    if (collarAheadMs > 0) {
+      timeline.addSleep(collarAheadMs);
+    }
+    // A collar that is behind by more than the trip explains has drifted or rebooted.
+    const correctionMs = collarAheadMs < -tripMs ? collarAheadMs : 0;
+    anchor = { offset: known + correctionMs, tripMs };
+  }
+
+  const uptimeAt = (time: number) => time + (anchor?.offset ?? 0);
+
+  /** A reported uptime as a number that keeps growing through the 32-bit wrap. */
+  function unwrap(uptimeMs: number) {
+    const expected = uptimeAt(timeline.now());
+    return expected + uptimeGap(uptimeMs, expected);
+  }
+
+  const aheadMs = (uptimeMs: number) =>
+    uptimeGap(uptimeMs, uptimeAt(timeline.now()));
+
+  return {
+    /** Takes a value read from the collar. A surprising one needs a second to confirm it: false asks for that. */
+    accept(uptimeMs: number, askedAt: number): boolean {
+      const now = timeline.now();
+      const reading = { offset: uptimeMs - now, tripMs: now - askedAt };
+      if (reading.tripMs > SLOWEST_READ_MS) {
+        return false;
+      }
+      const isBelieved = agree(reading, anchor) || agree(reading, unconfirmed);
+      unconfirmed = isBelieved ? null : reading;
+      if (isBelieved) {
+        moveAnchor(reading);
+      }
+      return isBelieved;
+    },
+    uptimeAt,
+    unwrap,
+    timeOf: (uptimeMs: number) =>
+      timeline.now() + Math.min(0, aheadMs(uptimeMs)),
+    /** Either the phone has slept or the value is corrupt; only a read can tell which. */
+    isInFuture: (uptimeMs: number) =>
+      aheadMs(uptimeMs) > TOLERANCE_MS + (anchor?.tripMs ?? 0),
+  };
+}
