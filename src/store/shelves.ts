@@ -1,0 +1,73 @@
+import { getStoredState } from 'redux-persist';
+import { z } from 'zod';
+import {
+  alarmEventSchema,
+  collarSchema,
+  commandLogSchema,
+  fenceSchema,
+  intensitiesSchema,
+  lastRunSchema,
+  positionFixSchema,
+  preferencesSchema,
+} from '../domain/records';
+import type { KeyValueStorage } from '../ports/device';
+import type { RootState } from './store';
+
+export const FORMAT_VERSION = 1;
+
+/** One storage key and the slices kept under it, so that a busy slice does not rewrite a large one. */
+export interface Shelf {
+  key: string;
+  /** What the owner is told could not be read. */
+  label: string;
+  slices: (keyof RootState)[];
+  schema: z.ZodType<Partial<RootState>>;
+}
+
+function shelf<
+  Shape extends { [Slice in keyof RootState]?: z.ZodType<RootState[Slice]> },
+>(key: string, label: string, shape: Shape): Shelf {
+  const slices = Object.keys(shape) as (keyof RootState)[];
+  return { key, label, slices, schema: z.object(shape) as Shelf['schema'] };
+}
+
+export const FIXES_SHELF = shelf('fixes', 'recent positions', {
+  fixes: z.record(z.string(), z.array(positionFixSchema)),
+});
+
+/** In the order they are written: a kill midway never leaves a forgotten collar's records without it. */
+export const SHELVES = [
+  shelf('alarms', 'alarm history', { alarms: z.array(alarmEventSchema) }),
+  shelf('lastRun', 'monitoring state', { lastRun: lastRunSchema }),
+  shelf('commands', 'command history', { commands: z.array(commandLogSchema) }),
+  FIXES_SHELF,
+  shelf('setup', 'fences, collars and settings', {
+    settings: preferencesSchema,
+    fences: z.array(fenceSchema),
+    intensities: intensitiesSchema,
+    collars: z.array(
+      collarSchema.transform(c => ({ ...c, state: 'disconnected' as const })),
+    ),
+  }),
+];
+
+const stampSchema = z.object({ _persist: z.object({ version: z.int() }) });
+
+export const stamp = { _persist: { version: FORMAT_VERSION } };
+
+/** Never rejects. An empty shelf is an empty object. */
+export async function readShelf(
+  storage: KeyValueStorage,
+  { key, schema }: Shelf,
+): Promise<Partial<RootState> | 'unreadable' | 'newer'> {
+  try {
+    const stored = await getStoredState({ key, storage });
+    if (stored === undefined) {
+      return {};
+    }
+    const { version } = stampSchema.parse(stored)._persist;
+    return version > FORMAT_VERSION ? 'newer' : schema.parse(stored);
+  } catch {
+    return 'unreadable';
+  }
+}
