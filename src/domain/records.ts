@@ -115,6 +115,7 @@ export const lastRunSchema = z.object({
   /** It died armed, and the owner has not yet dismissed the warning. */
   interrupted: z.boolean(),
   alarmLastRanAt: time.nullable(),
+  hasSeenRangeCaution: z.boolean(),
 });
 
 export type Collar = z.infer<typeof collarSchema>;

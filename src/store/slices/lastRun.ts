@@ -5,6 +5,7 @@ const initialState: LastRun = {
   armed: false,
   interrupted: false,
   alarmLastRanAt: null,
+  hasSeenRangeCaution: false,
 };
 
 const slice = createSlice({
