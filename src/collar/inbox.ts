@@ -53,7 +53,7 @@ export function createInbox(
     receive(message: TimedMessage) {
       const mustWait =
         isAsleep === null ||
-        waiting.length > 0 ||
+        uptime.needsRead() ||
         uptime.isInFuture(message.uptimeMs);
       if (mustWait) {
         waiting.push(message);
@@ -74,8 +74,9 @@ export function createInbox(
       const backlog = waiting;
       waiting = [];
       backlog.forEach((message, i) => {
+        // What arrived before the read was asked for cannot be from after it.
         const isCorrupt =
-          i < countBeforeRead && uptime.isInFuture(message.uptimeMs);
+          i < countBeforeRead && uptime.unwrap(message.uptimeMs) > readAt;
         if (!isCorrupt) {
           this.receive(message);
         }

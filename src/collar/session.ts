@@ -81,12 +81,12 @@ export function openSession(options: SessionOptions): Session {
 
   async function readBelievableStatus() {
     for (let reads = 0; reads < READS_PER_ANCHOR && !isClosed(); reads++) {
-      const askedAt = timeline.now();
+      const accept = uptime.beginRead();
       const status = await answered(connection.read(GATT.status)).then(
         bytes => statusCodec.decode(bytes),
         () => null,
       );
-      if (status && !isClosed() && uptime.accept(status.uptimeMs, askedAt)) {
+      if (status && !isClosed() && accept(status.uptimeMs)) {
         return status;
       }
     }

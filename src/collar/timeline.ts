@@ -10,6 +10,8 @@ export interface Timeline {
   at(time: number, run: () => void): Cancel;
   after(delayMs: number, run: () => void): Cancel;
   addSleep(ms: number): void;
+  /** Jumps when the phone sleeps, but also when its clock is set: a hint, never a measure. */
+  wallLeadMs(): number;
   runDue(): void;
 }
 
@@ -42,13 +44,15 @@ export function createTimeline(clock: Clock): Timeline {
 
   // A timer that is set too early costs one idle call, which is cheaper than resetting it per fix.
   function wakeBy(time: number) {
-    if (!timer || time < timer.time) {
+    // One that is overdue may have been lost while the phone was locked.
+    if (!timer || time < timer.time || timer.time < now()) {
+      const wakeAt = Math.min(time, timer?.time ?? time);
       clearTimer();
-      const cancel = clock.setTimer(Math.max(0, time - now()), () => {
+      const cancel = clock.setTimer(Math.max(0, wakeAt - now()), () => {
         timer = null;
         runDue();
       });
-      timer = { time, cancel };
+      timer = { time: Math.max(wakeAt, now()), cancel };
     }
   }
 
@@ -86,6 +90,7 @@ export function createTimeline(clock: Clock): Timeline {
       clearTimer();
       wakeBy(earliest()?.time ?? now());
     },
+    wallLeadMs: () => clock.wallMs() - clock.monotonicMs(),
     runDue,
   };
 }

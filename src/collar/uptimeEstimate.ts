@@ -9,6 +9,7 @@ interface Reading {
   offset: number;
   /** The read's round trip: the value may be this much out of date. */
   tripMs: number;
+  wallLeadMs: number;
 }
 
 export type UptimeEstimate = ReturnType<typeof createUptimeEstimate>;
@@ -26,7 +27,11 @@ export function createUptimeEstimate(timeline: Timeline) {
     Math.abs(uptimeGap(reading.offset, earlier.offset)) <=
       TOLERANCE_MS + Math.max(reading.tripMs, earlier.tripMs);
 
-  function moveAnchor({ offset, tripMs }: Reading) {
+  const mayHaveSleptSince = ({ wallLeadMs }: Reading) =>
+    Math.abs(timeline.wallLeadMs() - wallLeadMs) > TOLERANCE_MS;
+
+  function moveAnchor(reading: Reading) {
+    const { offset, tripMs } = reading;
     const known = anchor?.offset ?? offset;
     const collarAheadMs = uptimeGap(offset, known);
     if (collarAheadMs > 0) {
@@ -34,7 +39,7 @@ export function createUptimeEstimate(timeline: Timeline) {
     }
     // A collar that is behind by more than the trip explains has drifted or rebooted.
     const correctionMs = collarAheadMs < -tripMs ? collarAheadMs : 0;
-    anchor = { offset: known + correctionMs, tripMs };
+    anchor = { ...reading, offset: known + correctionMs };
   }
 
   const uptimeAt = (time: number) => time + (anchor?.offset ?? 0);
@@ -49,24 +54,35 @@ export function createUptimeEstimate(timeline: Timeline) {
     uptimeGap(uptimeMs, uptimeAt(timeline.now()));
 
   return {
-    /** Takes a value read from the collar. A surprising one needs a second to confirm it: false asks for that. */
-    accept(uptimeMs: number, askedAt: number): boolean {
-      const now = timeline.now();
-      const reading = { offset: uptimeMs - now, tripMs: now - askedAt };
-      if (reading.tripMs > SLOWEST_READ_MS) {
-        return false;
-      }
-      const isBelieved = agree(reading, anchor) || agree(reading, unconfirmed);
-      unconfirmed = isBelieved ? null : reading;
-      if (isBelieved) {
-        moveAnchor(reading);
-      }
-      return isBelieved;
+    /**
+     * Call as a read is asked for, and give the answer to the function returned. A surprising value
+     * needs a second to confirm it: false asks for that.
+     */
+    beginRead() {
+      const askedAt = timeline.now();
+      const wallLeadMs = timeline.wallLeadMs();
+      return (uptimeMs: number): boolean => {
+        const now = timeline.now();
+        const tripMs = now - askedAt;
+        const reading = { offset: uptimeMs - now, tripMs, wallLeadMs };
+        if (tripMs > SLOWEST_READ_MS || mayHaveSleptSince(reading)) {
+          return false;
+        }
+        const isBelieved =
+          agree(reading, anchor) || agree(reading, unconfirmed);
+        unconfirmed = isBelieved ? null : reading;
+        if (isBelieved) {
+          moveAnchor(reading);
+        }
+        return isBelieved;
+      };
     },
     uptimeAt,
     unwrap,
     timeOf: (uptimeMs: number) =>
       timeline.now() + Math.min(0, aheadMs(uptimeMs)),
+    /** A backlog from before a sleep looks fresh until a read has measured that sleep. */
+    needsRead: () => anchor === null || mayHaveSleptSince(anchor),
     /** Either the phone has slept or the value is corrupt; only a read can tell which. */
     isInFuture: (uptimeMs: number) =>
       aheadMs(uptimeMs) > TOLERANCE_MS + (anchor?.tripMs ?? 0),
