@@ -14,6 +14,8 @@ export function startConnection(
   link: CollarLink,
   monitoring: Monitoring,
 ) {
+  let hadCollar = false;
+
   function record(event: LinkEvent) {
     const collar = selectActiveCollar(store.getState());
     if (!collar) {
@@ -48,7 +50,8 @@ export function startConnection(
     store,
     state => selectActiveCollar(state)?.bleId ?? null,
     bleId => {
-      monitoring.handle({ type: 'collarChanged' });
+      monitoring.changeCollar(hadCollar);
+      hadCollar = bleId !== null;
       link.setCollar(bleId);
     },
   );

@@ -76,12 +76,20 @@ export function createMonitoring(
   return {
     handle,
     start() {
+      notices.dismissLeftovers();
       // A restart is a lost link of unknown length, so it must not refill the allowance.
       const isFirstRun = store.getState().collars.length === 0;
       state = initialMonitor(isFirstRun ? SHOCK_ALLOWANCE : 0);
       observe(store, selectActiveFence, fence =>
         handle({ type: 'fenceChanged', fence: fence ?? null }),
       );
+    },
+    /** Another dog has not earned the allowance, and a switch and back must not hide a lost link. */
+    changeCollar(hadOne: boolean) {
+      handle({ type: 'collarChanged' });
+      if (hadOne) {
+        state = { ...state, shocksLeft: 0 };
+      }
     },
     /** Answers why it could not, or null. */
     arm() {

@@ -1,16 +1,18 @@
 import type { Concern } from '../domain/monitor/status';
 import { ALREADY_OUTSIDE } from '../domain/wording';
-import type { Cancel } from '../ports/clock';
+import type { Notice } from '../ports/notifier';
 import { selectActiveCollar, selectActiveFence } from '../store/selectors';
 import type { ServiceContext } from './context';
 
 /** A concern that comes back within this time of clearing is flapping. */
 const FLAP_MS = 60_000;
 const FLAP_MUST_LAST_MS = 30_000;
+/** How long after the app's own timer the OS shows a waiting notification instead. */
+const OS_TAKES_OVER_MS = 5000;
 
 const NO_ALARM_UNTIL = 'No alarm will start until the dog is back inside.';
 
-const textOf = (concern: Concern, collar: string, fence: string) =>
+const textsFor = (collar: string, fence: string) =>
   ({
     alarm: {
       title: `${collar} left ${fence}`,
@@ -41,7 +43,10 @@ const textOf = (concern: Concern, collar: string, fence: string) =>
       title: 'Collar battery almost empty',
       body: `${collar}'s collar is down to 10% or less. Charge it now.`,
     },
-  }[concern]);
+  } satisfies Record<Concern, Pick<Notice, 'title' | 'body'>>);
+
+/** Calls off a notification that is still waiting, and answers how long the next must wait. */
+type Withdraw = () => number;
 
 export type OwnerNotices = ReturnType<typeof createOwnerNotices>;
 
@@ -50,43 +55,71 @@ export function createOwnerNotices({
   store,
   notifier,
   timeline,
+  clock,
 }: ServiceContext) {
-  const standing = new Map<Concern, Cancel | null>();
-  const clearedAt = new Map<Concern, number>();
+  const standing = new Map<Concern, Withdraw>();
+  /** `waitLeftMs` carries over, so that many short losses add up to a warning. */
+  const cleared = new Map<Concern, { at: number; waitLeftMs: number }>();
 
-  function show(concern: Concern, isQuiet: boolean) {
+  function texts() {
     const state = store.getState();
-    const loudness = concern === 'alarm' ? 'alarm' : 'warning';
-    notifier.show({
-      id: concern,
-      ...textOf(
-        concern,
-        selectActiveCollar(state)?.nickname ?? 'Your dog',
-        selectActiveFence(state)?.name ?? 'the zone',
-      ),
-      urgency: isQuiet ? 'quiet' : loudness,
-      hasAlarmActions: concern === 'alarm',
-    });
+    return textsFor(
+      selectActiveCollar(state)?.nickname ?? 'Your dog',
+      selectActiveFence(state)?.name ?? 'the zone',
+    );
   }
 
-  function raise(concern: Concern): Cancel | null {
-    const isFlapping =
-      timeline.now() - (clearedAt.get(concern) ?? -Infinity) < FLAP_MS;
+  /** The OS may be late, but with the link down nothing else wakes a locked phone. */
+  function showLater(notice: Notice, waitMs: number): Withdraw {
+    const showsAt = clock.monotonicMs() + waitMs;
+    const takenOverAt = timeline.now() + waitMs + OS_TAKES_OVER_MS;
+    let isShown = false;
+    notifier.schedule(notice, waitMs + OS_TAKES_OVER_MS);
+    const cancel = timeline.after(waitMs, () => {
+      if (timeline.now() < takenOverAt) {
+        notifier.dismiss(notice.id);
+        notifier.show(notice);
+        isShown = true;
+      }
+    });
+    return () => {
+      cancel();
+      const leftMs = Math.ceil(showsAt - clock.monotonicMs());
+      return isShown || leftMs <= -OS_TAKES_OVER_MS
+        ? FLAP_MUST_LAST_MS
+        : leftMs;
+    };
+  }
+
+  function raise(concern: Concern): Withdraw {
+    const last = cleared.get(concern);
+    const isFlapping = last !== undefined && timeline.now() - last.at < FLAP_MS;
+    const isAlarm = concern === 'alarm';
     // Every alarm needs its Stop action at once, so a repeat is quiet instead of late.
-    if (isFlapping && concern !== 'alarm') {
-      return timeline.after(FLAP_MUST_LAST_MS, () => show(concern, false));
+    const alarmUrgency = isFlapping ? 'quiet' : 'alarm';
+    const waitMs = isFlapping && !isAlarm ? last.waitLeftMs : 0;
+    const notice: Notice = {
+      id: concern,
+      ...texts()[concern],
+      urgency: isAlarm ? alarmUrgency : 'warning',
+      hasAlarmActions: isAlarm,
+    };
+    if (waitMs > 0) {
+      return showLater(notice, waitMs);
     }
-    show(concern, isFlapping);
-    return null;
+    notifier.show(notice);
+    return () => FLAP_MUST_LAST_MS;
   }
 
   return {
+    /** The tray outlives the app, and must not go on saying that an alarm is running. */
+    dismissLeftovers: () =>
+      Object.keys(texts()).forEach(id => notifier.dismiss(id)),
     reflect(concerns: readonly Concern[]) {
-      for (const [concern, cancelPending] of standing) {
+      for (const [concern, withdraw] of standing) {
         if (!concerns.includes(concern)) {
-          cancelPending?.();
+          cleared.set(concern, { at: timeline.now(), waitLeftMs: withdraw() });
           standing.delete(concern);
-          clearedAt.set(concern, timeline.now());
           notifier.dismiss(concern);
         }
       }

@@ -20,8 +20,13 @@ const MAY_HAVE_STOPPED: Notice = {
 
 const selectArmed = (state: RootState) => state.monitor.armed;
 
-const selectExpectsFixes = (state: RootState) =>
-  state.monitor.armed && selectActiveCollar(state)?.state === 'awake';
+/** Only a collar that is awake keeps the app running, so only then does silence mean trouble. */
+function selectStance(state: RootState) {
+  if (!state.monitor.armed) {
+    return state.lastRun.interrupted ? 'interrupted' : 'off';
+  }
+  return selectActiveCollar(state)?.state === 'awake' ? 'expecting' : 'resting';
+}
 
 const selectStandingTitle = (state: RootState) =>
   state.monitor.armed
@@ -36,23 +41,34 @@ export function startVigil(context: ServiceContext) {
   const postponement = createSlot(timeline);
 
   function postponeWarning() {
+    const showsAt = timeline.now() + POSTPONE_BY_MS;
     notifier.schedule(MAY_HAVE_STOPPED, POSTPONE_BY_MS);
-    postponement.after(POSTPONE_EVERY_MS, postponeWarning);
-  }
-
-  observe(store, selectExpectsFixes, expectsFixes => {
-    if (expectsFixes) {
+    postponement.after(POSTPONE_EVERY_MS, () => {
+      if (timeline.now() >= showsAt) {
+        notifier.dismiss(MAY_HAVE_STOPPED.id);
+      }
       postponeWarning();
-    } else {
-      postponement.clear();
-      notifier.dismiss(MAY_HAVE_STOPPED.id);
-    }
-  });
+    });
+  }
 
   if (store.getState().lastRun.armed) {
     store.dispatch(runNoted({ interrupted: true }));
+    notifier.dismiss(MAY_HAVE_STOPPED.id);
     notifier.show({ ...MAY_HAVE_STOPPED, ...INTERRUPTED });
   }
+
+  // The last run's warning is left alone at first: if its arming was never saved, nothing else tells of it.
+  let stance = selectStance(store.getState());
+  observe(store, selectStance, next => {
+    if (next !== stance) {
+      stance = next;
+      postponement.clear();
+      notifier.dismiss(MAY_HAVE_STOPPED.id);
+    }
+    if (stance === 'expecting') {
+      postponeWarning();
+    }
+  });
 
   observe(store, selectArmed, armed => {
     store.dispatch(runNoted(armed ? { armed, interrupted: false } : { armed }));
