@@ -1,4 +1,4 @@
-import { getStoredState } from 'redux-persist';
+import { createPersistoid, getStoredState } from 'redux-persist';
 import { z } from 'zod';
 import {
   alarmEventSchema,
@@ -35,25 +35,25 @@ export const FIXES_SHELF = shelf('fixes', 'recent positions', {
   fixes: z.record(z.string(), z.array(positionFixSchema)),
 });
 
+export const SETUP_SHELF = shelf('setup', 'fences, collars and settings', {
+  settings: preferencesSchema,
+  fences: z.array(fenceSchema),
+  intensities: intensitiesSchema,
+  collars: z.array(
+    collarSchema.transform(c => ({ ...c, state: 'disconnected' as const })),
+  ),
+});
+
 /** In the order they are written: a kill midway never leaves a forgotten collar's records without it. */
 export const SHELVES = [
   shelf('alarms', 'alarm history', { alarms: z.array(alarmEventSchema) }),
   shelf('lastRun', 'monitoring state', { lastRun: lastRunSchema }),
   shelf('commands', 'command history', { commands: z.array(commandLogSchema) }),
   FIXES_SHELF,
-  shelf('setup', 'fences, collars and settings', {
-    settings: preferencesSchema,
-    fences: z.array(fenceSchema),
-    intensities: intensitiesSchema,
-    collars: z.array(
-      collarSchema.transform(c => ({ ...c, state: 'disconnected' as const })),
-    ),
-  }),
+  SETUP_SHELF,
 ];
 
 const stampSchema = z.object({ _persist: z.object({ version: z.int() }) });
-
-export const stamp = { _persist: { version: FORMAT_VERSION } };
 
 /** Never rejects. An empty shelf is an empty object. */
 export async function readShelf(
@@ -70,4 +70,29 @@ export async function readShelf(
   } catch {
     return 'unreadable';
   }
+}
+
+/** Never rejects. Answers whether storage took it. */
+export async function writeShelf(
+  storage: KeyValueStorage,
+  { key, slices }: Shelf,
+  state: RootState,
+): Promise<boolean> {
+  let isWritten = false;
+  const persistoid = createPersistoid({
+    key,
+    whitelist: slices,
+    storage: {
+      ...storage,
+      // The persistoid hides a failure from its caller, so the outcome is kept here.
+      setItem: (name: string, value: string) =>
+        storage.setItem(name, value).then(
+          () => (isWritten = true),
+          () => {},
+        ),
+    },
+  });
+  persistoid.update({ ...state, _persist: { version: FORMAT_VERSION } });
+  await persistoid.flush();
+  return isWritten;
 }
