@@ -26,19 +26,22 @@ export function createVirtualTime(startMs = 0) {
     now = Math.max(now, target);
   }
 
+  function after(delayMs: number, run: () => void): Cancel {
+    const timer = { at: now + delayMs, run };
+    const firstSooner = timers.findIndex(({ at }) => at <= timer.at);
+    timers.splice(firstSooner < 0 ? timers.length : firstSooner, 0, timer);
+    return () => {
+      const index = timers.indexOf(timer);
+      if (index >= 0) {
+        timers.splice(index, 1);
+      }
+    };
+  }
+
   return {
     now: () => now,
-    after(delayMs: number, run: () => void): Cancel {
-      const timer = { at: now + delayMs, run };
-      const firstSooner = timers.findIndex(({ at }) => at <= timer.at);
-      timers.splice(firstSooner < 0 ? timers.length : firstSooner, 0, timer);
-      return () => {
-        const index = timers.indexOf(timer);
-        if (index >= 0) {
-          timers.splice(index, 1);
-        }
-      };
-    },
+    after,
+    sleep: (ms: number) => new Promise<void>(resolve => after(ms, resolve)),
     advanceTo,
     advance: (ms: number) => advanceTo(now + ms),
   };
