@@ -1,4 +1,4 @@
-import { isWeak, sightingAt } from './fixTrust';
+import { isWeak, sightingAt, type Sighting } from './fixTrust';
 import { newestSighting, type MonitorState } from './state';
 
 export const EVIDENCE_LIFE_MS = 3000;
@@ -15,6 +15,17 @@ export type ShockVerdict =
   | { withheld: WithheldReason }
   | { withheld: null; justifiedUntil: number };
 
+/** Without a fix from exactly 5 s ago, the one on either side of that moment speaks for the dog. */
+function isHeadingHome(trail: readonly Sighting[], newest: Sighting) {
+  const then = newest.fix.measuredAt - HEADING_HOME.overMs;
+  return [
+    sightingAt(trail, then),
+    trail.find(({ fix }) => fix.measuredAt >= then),
+  ].some(
+    before => before && before.beyondM - newest.beyondM >= HEADING_HOME.nearerM,
+  );
+}
+
 /** Whether a level 3 frame sent now may carry its shock. */
 export function judgeShock(state: MonitorState, now: number): ShockVerdict {
   const newest = newestSighting(state);
@@ -29,10 +40,7 @@ export function judgeShock(state: MonitorState, now: number): ShockVerdict {
   if (beyondM <= errorM * (isWeak(errorM) ? WEAK_ERRORS_TO_CLEAR : 1)) {
     return { withheld: 'notClearlyOutside' };
   }
-  const before =
-    sightingAt(state.trail, fix.measuredAt - HEADING_HOME.overMs) ??
-    state.trail[0];
-  if (before && before.beyondM - beyondM >= HEADING_HOME.nearerM) {
+  if (isHeadingHome(state.trail, newest)) {
     return { withheld: 'headingHome' };
   }
   if (state.shocksLeft <= 0) {

@@ -47,7 +47,6 @@ function countSighting(turn: Turn, { side, fix }: Sighting) {
       ? { ...state.run, count: state.run.count + 1 }
       : { side, count: 1, since: fix.measuredAt };
   state.run = run;
-  state.expectingFixSince = Math.max(state.expectingFixSince, fix.measuredAt);
   if (side === 'inside' && fix.measuredAt - run.since >= INSIDE_TO_REFILL_MS) {
     state.shocksLeft = SHOCK_ALLOWANCE;
   }
@@ -59,7 +58,14 @@ export function takeFix(turn: Turn, fix: Fix) {
   state.trail = extendTrail(state.trail, fix, state.boundary);
   state.isTracking = true;
   const sighting = newestSighting(state);
-  if (sighting && state.fence && isFresh(sighting, now)) {
+  if (!sighting || !isFresh(sighting, now)) {
+    return;
+  }
+  // Also without a fence: one that is drawn and armed between two fixes is not blind.
+  if (sighting.side !== 'doubtful') {
+    state.expectingFixSince = Math.max(state.expectingFixSince, fix.measuredAt);
+  }
+  if (state.fence) {
     countSighting(turn, sighting);
   }
 }
