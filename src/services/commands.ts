@@ -78,9 +78,6 @@ export function createCommands(
       stopWaiting();
       const { recent } = store.getState().training;
       const before = recent.find(command => command.id === id)?.outcome;
-      if (before === 'acknowledged') {
-        return;
-      }
       store.dispatch(commandSettled({ id, outcome }));
       if (outcome === 'acknowledged') {
         store.dispatch(commandLog.amended({ id, changes: { acked: true } }));

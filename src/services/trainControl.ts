@@ -93,7 +93,11 @@ export function createTrainControl(
     return selected === 'shock';
   }
 
-  observe(store, isUsable, cancel);
+  observe(store, isUsable, () => {
+    // A control that is disabled or hidden mid-press may never hear the release.
+    isPressed = false;
+    cancel();
+  });
   observe(store, state => state.intensities, cancel);
   observe(store, state => selectActiveCollar(state)?.id, cancel);
 
@@ -130,7 +134,7 @@ export function createTrainControl(
     },
     confirmShock() {
       if (confirmation() === 'askedReady') {
-        if (elapsedMs() <= ANSWER_WITHIN_MS) {
+        if (elapsedMs() < ANSWER_WITHIN_MS) {
           issue('shock');
         }
         cancel();
