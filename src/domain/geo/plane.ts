@@ -12,9 +12,26 @@ export const edgesOf = (corners: readonly FlatPoint[]): Edge[] =>
     to: corners[(i + 1) % corners.length] ?? from,
   }));
 
-/** Positive when the point is left of the edge, zero when in line with it. */
-export const sideOf = ({ from, to }: Edge, { x, y }: FlatPoint) =>
-  (to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x);
+const ROUNDING = 1e-15;
+/** Scaling by a power of two loses no bits. */
+const EXACT_SCALE = 2 ** 100;
+const exactGap = (a: number, b: number) =>
+  BigInt(Math.round(a * EXACT_SCALE)) - BigInt(Math.round(b * EXACT_SCALE));
+
+/** 1 when the point is left of the edge, -1 when right, 0 when in line with it. */
+export function sideOf({ from, to }: Edge, { x, y }: FlatPoint): number {
+  const left = (to.x - from.x) * (y - from.y);
+  const rough = left - (to.y - from.y) * (x - from.x);
+  const isLostInRounding = Math.abs(rough) < ROUNDING * Math.abs(left);
+  return Math.sign(
+    isLostInRounding
+      ? Number(
+          exactGap(to.x, from.x) * exactGap(y, from.y) -
+            exactGap(to.y, from.y) * exactGap(x, from.x),
+        )
+      : rough,
+  );
+}
 
 export function distanceToEdge({ from, to }: Edge, point: FlatPoint): number {
   const dx = to.x - from.x;

@@ -27,7 +27,7 @@ export function distanceM(from: LatLon, to: LatLon): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** Metres east and north of `origin`; true to millimetres at the size of a fence. */
+/** Metres east and north of `origin`; within 0.1% at the size of a fence, up to latitude 70. */
 export const metresFrom = (origin: LatLon, point: LatLon): FlatPoint => ({
   x: wrapLon(point.lon - origin.lon) * METRES_PER_DEGREE * cosLat(origin.lat),
   y: (point.lat - origin.lat) * METRES_PER_DEGREE,
