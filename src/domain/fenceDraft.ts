@@ -1,5 +1,5 @@
 import { polygonFault } from './fenceShape';
-import type { LatLon } from './geo/sphere';
+import { wrapLon, type LatLon } from './geo/sphere';
 import { FENCE_NAME_LENGTH, RADIUS_FT } from './limits';
 import type { AlarmLevel, Fence, FenceRules, FenceShape } from './records';
 import { parseName, parseRadius, radiusText } from './typedInput';
@@ -33,13 +33,16 @@ export function draftOf(fence: Fence | undefined, units: Units): FenceDraft {
   };
 }
 
+/** A map panned across the antimeridian reports longitudes beyond 180. */
+const onTheGlobe = ({ lat, lon }: LatLon) => ({ lat, lon: wrapLon(lon) });
+
 function readShape(draft: FenceDraft, units: Units) {
   if (draft.shape === 'polygon') {
-    const { vertices } = draft;
+    const vertices = draft.vertices.map(onTheGlobe);
     const outline: FenceShape = { shape: 'polygon', vertices };
     return { outline, shapeFault: polygonFault(vertices, units) };
   }
-  const { centre } = draft;
+  const centre = draft.centre && onTheGlobe(draft.centre);
   const { value: radiusFt, fault: radiusFault } = parseRadius(
     draft.typedRadius,
     units,

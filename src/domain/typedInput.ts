@@ -12,7 +12,11 @@ export type Parsed<Value> =
   | { value?: undefined; fault: string };
 
 const LONGEST_NUMBER = 24;
-const WITH_UNIT = /^(.*?) ?(ft|feet|英尺|m|米)?$/;
+const WITH_UNIT = /^(.*?) ?(?:(ft|feet|英尺)|(m|metres|meters|米))?$/;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
+/** Arabic and Persian keypads. Each run of ten starts at a multiple of 16. */
+const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const DECIMAL_MARK = /[。\u066b]/g;
 const THOUSANDS = /^[1-9]\d{0,2}([, '’]\d{3})+(\.\d*)?$/;
 const DOTTED_THOUSAND = /^[1-9]\.\d{3}$/;
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
@@ -29,6 +33,16 @@ export const radiusRange = (units: Units) =>
     radiusIn(units, RADIUS_FT.max),
     2,
   )} ${units}`;
+
+// Not NFKC throughout, which would read 10² as 102.
+const plainText = (typed: string) =>
+  typed
+    .replace(FULL_WIDTH, character => character.normalize('NFKC'))
+    .replace(ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
+    .replace(DECIMAL_MARK, '.')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
 
 function parseNumber(text: string): Parsed<number> {
   if (DOTTED_THOUSAND.test(text)) {
@@ -50,21 +64,16 @@ function parseNumber(text: string): Parsed<number> {
 /** Reads a radius as people type it, and answers in whole feet. */
 export function parseRadius(typed: string, units: Units): Parsed<number> {
   const outOfRange = { fault: `Radius must be ${radiusRange(units)}` };
-  const text = typed
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/。/g, '.')
-    .replace(/\s+/g, ' ')
-    .trim();
+  const text = plainText(typed);
   if (text === '' || text.length > LONGEST_NUMBER) {
     return outOfRange;
   }
-  const [, digits = '', unit = units] = WITH_UNIT.exec(text) ?? [];
+  const [, digits = '', feetUnit, metresUnit] = WITH_UNIT.exec(text) ?? [];
   const number = parseNumber(digits);
   if (number.fault !== undefined) {
     return number;
   }
-  const isMetric = unit === 'm' || unit === '米';
+  const isMetric = metresUnit || (!feetUnit && units === 'm');
   const feet = Number(
     (isMetric ? metresToFeet(number.value) : number.value).toFixed(6),
   );
