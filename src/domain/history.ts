@@ -33,6 +33,8 @@ const COLUMNS = [
 ];
 /** Excel reads a file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';
+/** Papa Parse's own pattern misses a cell with a line break in it. */
+const FORMULA_START = /^[=+\-@\t\r]/;
 
 export function historyCsv(
   entries: readonly HistoryEntry[],
@@ -60,6 +62,6 @@ export function historyCsv(
   }));
   return (
     BYTE_ORDER_MARK +
-    unparse({ fields: COLUMNS, data }, { escapeFormulae: true })
+    unparse({ fields: COLUMNS, data }, { escapeFormulae: FORMULA_START })
   );
 }

@@ -21,16 +21,18 @@ const replySchema = z.object({
       geometry: z.object({
         coordinates: z.tuple([lonSchema, latSchema], z.number()),
       }),
-      properties: z.record(z.string(), z.unknown()),
+      properties: z.record(z.string(), z.unknown()).nullable(),
     }),
   ),
 });
 
-const labelOf = (properties: Record<string, unknown>) =>
-  ('display_name' in properties ? ['display_name'] : ADDRESS_PARTS)
-    .map(part => properties[part])
-    .filter(part => typeof part === 'string')
-    .join(', ');
+function labelOf(properties: Record<string, unknown> | null) {
+  const parts = (properties?.display_name ? ['display_name'] : ADDRESS_PARTS)
+    .map(part => properties?.[part])
+    .filter(part => typeof part === 'string' && part !== '');
+  // A city is also its own `city`, and often its `state`.
+  return [...new Set(parts)].join(', ');
+}
 
 /** Sends the typed text as `q`, and nothing else. */
 export const createHttpGeocoder = (
