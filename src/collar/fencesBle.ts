@@ -132,12 +132,13 @@ export const positionCodec = codec<PositionMessage>(
     if (flags > HAS_POSITION) {
       return null;
     }
+    const headingDeg = getScaled(view, 17, 100);
     const position = {
       lat: view.getInt32(5, LITTLE_ENDIAN) / 1e7,
       lon: view.getInt32(9, LITTLE_ENDIAN) / 1e7,
       accuracyM: getScaled(view, 13, 10),
       speedMps: getScaled(view, 15, 100),
-      headingDeg: getScaled(view, 17, 100),
+      headingDeg: Number(headingDeg) > 360 ? null : headingDeg,
     };
     return {
       uptimeMs: view.getUint32(1, LITTLE_ENDIAN),
