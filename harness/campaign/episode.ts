@@ -63,7 +63,7 @@ export const DOG_ACTS = {
   bolt: MOMENT,
   comeHome: MOMENT,
   nap: MOMENT,
-  paceTheLine: [30, 900],
+  paceTheLine: [60, 900],
 } satisfies Record<string, Range>;
 
 export const STEP_SECONDS = { ...FAULTS, ...OWNER_ACTS, ...DOG_ACTS };

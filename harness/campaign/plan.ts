@@ -61,54 +61,64 @@ const THEMES: StepKind[][] = [
   ],
 ];
 
-/** A run of scenes: mostly storms, with calm escapes and naps between them. */
-export function planEpisode(seed: number, untilMs: number): Episode {
+/** A run of scenes: mostly storms, with calm escapes and naps between them. `only` narrows the troubles. */
+export function planEpisode(
+  seed: number,
+  untilMs: number,
+  only?: StepKind[],
+): Episode {
   const random = createRandom(seed);
   const steps: Step[] = [];
   let sceneAtS = 0;
 
+  /** Answers how many seconds it lasts. */
   function add(afterS: number, kind: StepKind) {
+    const forS = random.spread(STEP_SECONDS[kind]);
     steps.push({
       atMs: Math.round((sceneAtS + afterS) * 1000),
       do: kind,
-      forMs: Math.round(random.spread(STEP_SECONDS[kind]) * 1000),
+      forMs: Math.round(forS * 1000),
       seed: random.seed(),
     });
+    return forS;
   }
 
-  /** Answers when the dog bolts: armed, and often home for long enough to be shocked again. */
+  /** The dog comes home, often for long enough to refill the allowance, and leaves again. */
   function prepareEscape() {
     const boltAtS = random.between(30, 110);
     add(0, 'comeHome');
     add(random.between(0, 5), 'putRight');
     add(random.between(22, 28), 'arm');
-    add(boltAtS, random.chance(0.85) ? 'bolt' : 'paceTheLine');
-    return boltAtS;
+    const outS = add(boltAtS, random.chance(0.8) ? 'bolt' : 'paceTheLine');
+    return { boltAtS, outS };
   }
 
   // A few kinds many times over collide more often than many kinds once each.
   function storm() {
-    const boltAtS = prepareEscape();
-    const lengthS = random.spread([15, 300]);
-    const pool = random.chance(0.5) ? TROUBLES : random.pick(THEMES);
+    const { boltAtS, outS } = prepareEscape();
+    const lengthS = Math.max(outS, random.spread([15, 300]));
+    const pool = only ?? (random.chance(0.5) ? TROUBLES : random.pick(THEMES));
     const kinds = Array.from({ length: random.whole(1, 6) }, () =>
       random.pick(pool),
     );
-    for (let left = random.whole(2, 12); left > 0; left--) {
+    for (let left = random.whole(2, 16); left > 0; left--) {
       const kind = random.pick(random.chance(0.1) ? kindsOf(DOG_ACTS) : kinds);
       add(boltAtS + random.between(-10, lengthS), kind);
     }
     return boltAtS + lengthS;
   }
 
-  const calmEscape = () => prepareEscape() + random.spread([15, 240]);
+  function calmEscape() {
+    const { boltAtS, outS } = prepareEscape();
+    return boltAtS + Math.max(outS, random.spread([15, 240]));
+  }
 
   function nap() {
     const lengthS = random.spread([200, 7200]);
     add(0, 'comeHome');
     add(random.between(0, 60), 'nap');
     for (let left = random.whole(0, 4); left > 0; left--) {
-      add(random.between(0, lengthS), random.pick(TROUBLES));
+      add(random.between(0, lengthS), random.pick(only ?? TROUBLES));
     }
     add(lengthS, 'bolt');
     return lengthS + 20;
