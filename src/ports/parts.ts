@@ -17,6 +17,8 @@ export interface TileSource {
   url: string;
   datum: Datum;
   attribution: string;
+  /** Deeper zooms stretch these tiles. 18 if left out. */
+  deepestZoom?: number;
 }
 
 export interface MapConfig {

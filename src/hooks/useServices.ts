@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+import type { ScreenServices } from '../services/screenServices';
+
+export const ServicesContext = createContext<ScreenServices | null>(null);
+
+export function useServices() {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices needs <App> above it');
+  }
+  return services;
+}
