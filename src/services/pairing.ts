@@ -15,6 +15,8 @@ export interface ScanProgress {
   stage: 'scanning' | 'finished' | 'failed';
 }
 
+export type Inspected = CollarIdentity & { bleId: string };
+
 export type Pairing = ReturnType<typeof createPairing>;
 
 export function createPairing({

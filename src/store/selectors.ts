@@ -57,3 +57,6 @@ export const selectHistory = createSelector(
   [(state: RootState) => state.alarms, (state: RootState) => state.commands],
   newestFirst,
 );
+
+export const selectCanUseRadio = ({ device }: RootState) =>
+  device.radio === 'on' && device.bluetooth === 'granted';

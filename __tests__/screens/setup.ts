@@ -1,0 +1,12 @@
+require('react-native-reanimated').setUpTests();
+require('../../scripts/buildMapPage')();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-maps', () => ({}));
+
+// Navigation's own timers would update it outside act; the harness needs the real setImmediate.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
