@@ -2,7 +2,7 @@ import { HOLD_MS, isIntensity } from '../domain/limits';
 import { hasIntensity } from '../domain/pulse';
 import type { CommandKind, Intensities } from '../domain/records';
 import type { Cancel } from '../ports/clock';
-import { selectActiveCollar, selectLinkProblem } from '../store/selectors';
+import { selectLinkProblem } from '../store/selectors';
 import { intensityChosen } from '../store/slices/intensities';
 import { trainingChanged, type Confirmation } from '../store/slices/training';
 import { observe } from '../store/store';
@@ -99,7 +99,6 @@ export function createTrainControl(
     cancel();
   });
   observe(store, state => state.intensities, cancel);
-  observe(store, state => selectActiveCollar(state)?.id, cancel);
 
   return {
     /** A finger or key goes down. A second one cancels the first and does nothing itself. */

@@ -1,3 +1,4 @@
+import { handlesOf, withGesture } from '../../../src/domain/draftGestures';
 import { draftOf, reviewDraft } from '../../../src/domain/fenceDraft';
 import { fenceRulesSchema } from '../../../src/domain/records';
 import { circle, corners, HOME, polygon } from '../../support/places';
@@ -89,4 +90,32 @@ test('a fence drawn past the antimeridian can be stored', () => {
     9,
   );
   expect(stored({ centre: vertices[1] }).centerLon).toBeCloseTo(-179.999, 9);
+});
+
+describe('gestures', () => {
+  const [a, b, c] = corners(TRIANGLE);
+  const tap = at => ({ type: 'tap', at });
+  const drawn = (shape, gestures) =>
+    handlesOf(
+      gestures.reduce(withGesture, { ...draftOf(undefined, 'ft'), shape }),
+    );
+
+  test('place a circle by a long press or a drag, never by a tap', () => {
+    const pressed = [{ type: 'longPress', at: a }, tap(b)];
+    expect(drawn('circle', pressed)).toEqual([a]);
+    expect(
+      drawn('circle', [...pressed, { type: 'handleDropped', index: 0, at: c }]),
+    ).toEqual([c]);
+  });
+
+  test("add, drag and undo a polygon's corners", () => {
+    const dragged = { type: 'handleDropped', index: 0, at: c };
+    expect(
+      drawn('polygon', [tap(a), tap(b), tap(a), dragged, { type: 'undo' }]),
+    ).toEqual([c, b]);
+  });
+
+  test('stop one corner past the limit', () => {
+    expect(drawn('polygon', Array(40).fill(tap(a)))).toHaveLength(31);
+  });
 });

@@ -44,6 +44,18 @@ describe('a fix is dropped', () => {
 
 describe('a backlog', () => {
   test.each([
+    [30_000, 'inside'],
+    [30_001, 'cooldown'],
+  ])('of one inside fix, %d ms old, leaves a pause %s', async (ageMs, zone) => {
+    const yard = await alarmingYard();
+    yard.stop();
+    yard.process.freeze(1000 + ageMs);
+    await yard.walk([IN]);
+    await yard.wait(ageMs);
+    expect(yard.zone()).toBe(zone);
+  });
+
+  test.each([
     [30_000, false, 1],
     [30_001, false, 0],
     [30_000, true, 1],

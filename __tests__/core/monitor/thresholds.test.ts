@@ -35,6 +35,7 @@ describe('running away, at an accuracy of 30 m', () => {
       [4000, 22, 2],
       [8000, 30, 2],
     ],
+    ['a start from rest', 'outside', [0, 14, 0], [1000, 14, 0], [9000, 30, 2]],
     ['still within the accuracy', 'doubtful', [0, 0, 2], [8000, 29.9, 2]],
     ['seen for under 8 s', 'doubtful', [1, 14, 2], [8000, 30, 2]],
     ['under 16 m gained', 'doubtful', [0, 14.1, 2], [8000, 30, 2]],

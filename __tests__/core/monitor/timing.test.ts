@@ -68,6 +68,13 @@ describe('after a freeze', () => {
     expect(yard.alarmLengths()).toEqual([180_000]);
   });
 
+  test('that puts the last frame off the grid, the end is still on time', async () => {
+    const yard = await alarmingYard();
+    yard.process.freeze(178_000);
+    await yard.wait(180_000);
+    expect([yard.feltAt(), yard.zone()]).toEqual([[2, 180], 'cooldown']);
+  });
+
   test('with the monotonic clock stopped, the uptime ends the alarm', async () => {
     const yard = await alarmingYard();
     yard.process.freeze(300_000, true);
