@@ -43,12 +43,12 @@ export function createPhoneProcess(time: VirtualTime, wallMs: () => number) {
       const dueAt = monotonicMs() + delayMs;
       let isCancelled = false;
       const fire = gated(() => {
-        if (isCancelled || areTimersStalled) {
+        if (isCancelled) {
           return;
         }
         if (monotonicMs() < dueAt) {
           cancel = time.after(dueAt - monotonicMs(), fire);
-        } else {
+        } else if (!areTimersStalled) {
           run();
         }
       });

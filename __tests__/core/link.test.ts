@@ -290,6 +290,23 @@ describe("the collar's uptime", () => {
     expect(agesMs).toEqual([600_000]);
   });
 
+  it('keeps the link, and the 5 s rhythm, on a phone that dozes between fixes', async () => {
+    const yard = await armedYard();
+    for (let second = 0; second < 12; second++) {
+      yard.process.freeze(700, true);
+      await yard.stay(OUT, 1);
+    }
+    expect(yard.shockedAt()).toEqual([2, 7, 12]);
+  });
+
+  it('takes a read during which the phone dozed briefly', async () => {
+    const { standIns, process, link, time, states } = await openLink();
+    standIns.read = () => process.freeze(400, true);
+    link.setForeground(true);
+    await time.advance(5000);
+    expect(states).toEqual(['connecting', 'awake']);
+  });
+
   it('raises no alarm for an escape that is long over', async () => {
     const yard = await armedYard();
     yard.process.freeze(5000);

@@ -29,6 +29,7 @@ export const FAULTS = {
   reboot: MOMENT,
   freeze: [0.1, 400],
   doze: [0.1, 900],
+  fitfulSleep: SPELL,
   stalledTimers: [5, 900],
   clockChange: MOMENT,
   slowStorage: SPELL,

@@ -16,7 +16,7 @@ export type FaultBoard = ReturnType<typeof createFaultBoard>;
 export function createFaultBoard(time: VirtualTime, tally: Tally<Fault>) {
   const spells = new Map<Fault, Spell>();
   const untilMs = (fault: Fault) => spells.get(fault)?.untilMs ?? -Infinity;
-  const isOn = (fault: Fault) => time.now() < untilMs(fault);
+  const isOn = (fault: Fault, inMs = 0) => time.now() + inMs < untilMs(fault);
 
   return {
     isOn,

@@ -11,7 +11,7 @@ import type { Random } from './random';
 import type { Stage } from './stage';
 
 const UPTIME_AT_BYTE = 1;
-export const LATEST_PACKET_MS = 6000;
+const LATEST_PACKET_MS = 6000;
 
 /** `report` is what the bytes say, if they are a position or a status. */
 export interface Packet {

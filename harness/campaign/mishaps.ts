@@ -11,6 +11,7 @@ const YEAR_MS = 365 * 86_400_000;
  */
 export function createMishaps(stage: Stage, life: AppLife) {
   const { time, faults, collars, radio, phone } = stage;
+  let isFitful = false;
 
   const afterSpell = (fault: Fault, forMs: number, restore: () => void) =>
     time.after(forMs, () => !faults.isOn(fault) && restore());
@@ -36,6 +37,16 @@ export function createMishaps(stage: Stage, life: AppLife) {
     stage.app?.process.freeze(forMs, isDozing);
   }
 
+  /** A locked phone holds no wake lock, so it sleeps between one message and the next. */
+  function dozeOnAndOff(random: Random) {
+    const dozeMs = random.whole(50, 950);
+    isFitful = faults.isOn('fitfulSleep', dozeMs);
+    if (isFitful) {
+      freeze(dozeMs, true);
+      time.after(dozeMs + random.whole(10, 300), () => dozeOnAndOff(random));
+    }
+  }
+
   const effects: Partial<Record<Fault, Act>> = {
     outOfRange(forMs) {
       setInRange(false);
@@ -52,6 +63,7 @@ export function createMishaps(stage: Stage, life: AppLife) {
     reboot: () => collars.forEach(collar => collar.reboot()),
     freeze: forMs => freeze(forMs, false),
     doze: forMs => freeze(forMs, true),
+    fitfulSleep: (_, random) => isFitful || dozeOnAndOff(random),
     stalledTimers(forMs) {
       phone.setForeground(false);
       stage.app?.process.stallTimers();

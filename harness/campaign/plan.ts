@@ -31,6 +31,7 @@ const THEMES: StepKind[][] = [
   ],
   [
     'doze',
+    'fitfulSleep',
     'freeze',
     'slowReads',
     'slowWrites',

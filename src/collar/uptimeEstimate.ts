@@ -27,9 +27,6 @@ export function createUptimeEstimate(timeline: Timeline) {
     Math.abs(uptimeGap(reading.offset, earlier.offset)) <=
       TOLERANCE_MS + Math.max(reading.tripMs, earlier.tripMs);
 
-  const mayHaveSleptSince = ({ wallLeadMs }: Reading) =>
-    Math.abs(timeline.wallLeadMs() - wallLeadMs) > TOLERANCE_MS;
-
   function moveAnchor(reading: Reading) {
     const { offset, tripMs } = reading;
     const known = anchor?.offset ?? offset;
@@ -60,12 +57,14 @@ export function createUptimeEstimate(timeline: Timeline) {
      */
     beginRead() {
       const askedAt = timeline.now();
-      const wallLeadMs = timeline.wallLeadMs();
+      const wallLeadAtStartMs = timeline.wallLeadMs();
       return (uptimeMs: number): boolean => {
         const now = timeline.now();
-        const tripMs = now - askedAt;
+        const wallLeadMs = timeline.wallLeadMs();
+        // The phone may have slept while the answer was on its way.
+        const tripMs = now - askedAt + Math.abs(wallLeadMs - wallLeadAtStartMs);
         const reading = { offset: uptimeMs - now, tripMs, wallLeadMs };
-        if (tripMs > SLOWEST_READ_MS || mayHaveSleptSince(reading)) {
+        if (tripMs > SLOWEST_READ_MS) {
           return false;
         }
         const isBelieved =
@@ -82,7 +81,9 @@ export function createUptimeEstimate(timeline: Timeline) {
     timeOf: (uptimeMs: number) =>
       timeline.now() + Math.min(0, aheadMs(uptimeMs)),
     /** A backlog from before a sleep looks fresh until a read has measured that sleep. */
-    needsRead: () => anchor === null || mayHaveSleptSince(anchor),
+    needsRead: () =>
+      anchor === null ||
+      Math.abs(timeline.wallLeadMs() - anchor.wallLeadMs) > TOLERANCE_MS,
     /** Either the phone has slept or the value is corrupt; only a read can tell which. */
     isInFuture: (uptimeMs: number) =>
       aheadMs(uptimeMs) > TOLERANCE_MS + (anchor?.tripMs ?? 0),

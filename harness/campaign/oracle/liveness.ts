@@ -21,6 +21,7 @@ const LINK_FAULTS: Fault[] = [
   'reboot',
   'freeze',
   'doze',
+  'fitfulSleep',
   'kill',
 ];
 /** Time for a hung write to be given up, the next retry, and a few fixes. */

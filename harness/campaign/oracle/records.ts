@@ -4,7 +4,13 @@ import type { Fault } from '../episode';
 import type { Truth } from './truth';
 
 const STORAGE_FAULTS: Fault[] = ['slowStorage', 'failedSaves', 'failedLoads'];
-const STOPPAGES: Fault[] = ['freeze', 'doze', 'stalledTimers', 'kill'];
+const STOPPAGES: Fault[] = [
+  'freeze',
+  'doze',
+  'fitfulSleep',
+  'stalledTimers',
+  'kill',
+];
 /** A change can wait for one round of writes and go in the next; each may take 10 s before the app says so. */
 const SAVED_WITHIN_MS = 25_000;
 /** The slowest write that may still be running, then a retry. */

@@ -14,6 +14,7 @@ const REPORTS_KEPT_MS = 40_000;
 /** After these the app may rightly hold a report back, or drop it, until it has read the collar's uptime. */
 const CLOCK_FAULTS: Fault[] = [
   'doze',
+  'fitfulSleep',
   'freeze',
   'stalledTimers',
   'corruptUptime',
