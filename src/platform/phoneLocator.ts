@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 import type { OwnerLocator } from '../ports/device';
 
 /** The library's default is 100 m, more than a whole garden. */
@@ -12,11 +13,21 @@ export const phoneLocator: OwnerLocator = {
       // Phones in mainland China have no Play services.
       locationProvider: 'android',
     });
-    const watchId = Geolocation.watchPosition(
-      ({ coords }) => listener({ lat: coords.latitude, lon: coords.longitude }),
-      () => listener(null),
-      { enableHighAccuracy: true, distanceFilter: REPORT_EVERY_M },
-    );
+    const follow = (enableHighAccuracy: boolean, onError: () => void) =>
+      Geolocation.watchPosition(
+        ({ coords }) =>
+          listener({ lat: coords.latitude, lon: coords.longitude }),
+        onError,
+        { enableHighAccuracy, distanceFilter: REPORT_EVERY_M },
+      );
+    let watchId = follow(true, () => {
+      // Allowed only approximate location, Android refuses a precise watch outright.
+      if (Platform.OS === 'android') {
+        Geolocation.clearWatch(watchId);
+        watchId = follow(false, () => listener(null));
+      }
+      listener(null);
+    });
     return () => Geolocation.clearWatch(watchId);
   },
 };
