@@ -14,8 +14,8 @@ import { shrink } from '../harness/campaign/shrink';
 const USAGE = `usage: npm run campaign -- --seed N --hours H
        npm run campaign -- --replay 'SCENARIO'`;
 
-const SEED = '--seed must be a whole number from 0 to 2147483647';
-const HOURS = '--hours must be a number from 0.01 to 1000000';
+const SEED = 'must be a whole number from 0 to 2147483647';
+const HOURS = 'must be a number from 0.01 to 1000000';
 const runSchema = z.object({
   seed: z
     .string(SEED)
@@ -24,6 +24,15 @@ const runSchema = z.object({
     .pipe(z.int32(SEED)),
   hours: z.coerce.number(HOURS).min(0.01, HOURS).max(1e6, HOURS),
 });
+
+function complaintAbout(error: unknown) {
+  if (error instanceof z.ZodError) {
+    return error.issues
+      .map(({ path, message }) => `${path.join('.') || 'scenario'}: ${message}`)
+      .join('\n');
+  }
+  return error instanceof Error ? error.message : String(error);
+}
 
 function readArguments() {
   try {
@@ -42,9 +51,7 @@ function readArguments() {
     }
     return episodeSchema.parse(JSON.parse(scenario));
   } catch (error) {
-    const message =
-      error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    console.error(`${message}\n${USAGE}`);
+    console.error(`${complaintAbout(error)}\n${USAGE}`);
     return process.exit(2);
   }
 }

@@ -95,7 +95,7 @@ it('shrinks a failure to a few steps that replay it', async () => {
 
 it.each([
   [['--seed', '1', '--hours', '0.1'], 0, /simulated hours, clean/],
-  [['--seed', 'x', '--hours', '0'], 2, /--seed must[^]*--hours must/],
+  [['--seed', 'x', '--hours', '0'], 2, /seed: must[^]*hours: must/],
 ])('answers %j with exit status %p', (args, status, text) => {
   const run = spawnSync('npm', ['run', '-s', 'campaign', '--', ...args]);
   expect(`${run.stdout}${run.stderr}`).toMatch(text);
