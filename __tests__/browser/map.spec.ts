@@ -1,3 +1,4 @@
+import { countRendersByFixes } from '../../bench/renders';
 import { centreOf, expect, openHistory, raiseAlarm, test } from './fixtures';
 
 test.describe('on a desktop', () => {
@@ -194,4 +195,10 @@ test.describe('the map page', () => {
     );
     expect(reached).toEqual([true, false, false]);
   });
+});
+
+test('a fix renders nothing outside the Map tab', async ({ demo }) => {
+  const { inMapTab, ...rest } = await countRendersByFixes(demo);
+  expect(inMapTab).toBeGreaterThan(20);
+  expect(rest).toEqual({ elsewhere: 0, pageLoads: 0 });
 });

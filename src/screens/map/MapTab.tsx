@@ -2,39 +2,32 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { layout } from '../../components/common/layout';
-import { FenceMap } from '../../components/maps/FenceMap';
 import { toast } from '../../components/modals/ToastHost';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectMapEngine } from '../../store/selectors';
+import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { selectLastFix, selectMapEngine } from '../../store/selectors';
 import { preferencesChanged } from '../../store/slices/preferences';
 import { sizes, space } from '../../theme/metrics';
+import { LiveMap } from './LiveMap';
 import { StatusRow } from './StatusRow';
-import { useLiveScene } from './useLiveScene';
 import { WatchCard } from './WatchCard';
 
 const STATUS_ROW_HEIGHT = 56;
 const BUTTON_STACK_HEIGHT = 2 * (sizes.roundButton + space.sm);
 
 export const MapTab = () => {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const otherEngine =
     useAppSelector(selectMapEngine) === 'china' ? 'global' : 'china';
-  const { scene, overview } = useLiveScene();
-  const [centring, setCentring] = useState({ over: '', count: 0 });
+  const [centrings, setCentrings] = useState(0);
   const [card, onCardLayout] = useLayoutSize();
   const [tab, onTabLayout] = useLayoutSize();
   const isCramped =
     tab.height - card.height < STATUS_ROW_HEIGHT + BUTTON_STACK_HEIGHT;
 
-  const followedDog = centring.over === overview.key ? scene.dog : null;
-  const subject = followedDog
-    ? { key: `dog ${centring.count}`, points: [followedDog.at] }
-    : overview;
-
   const centreOnDog = () =>
-    scene.dog
-      ? setCentring({ over: overview.key, count: centring.count + 1 })
+    selectLastFix(store.getState())
+      ? setCentrings(centrings + 1)
       : toast({
           icon: 'crosshairs-question',
           tone: 'orange',
@@ -44,7 +37,7 @@ export const MapTab = () => {
 
   const engineName = otherEngine === 'china' ? 'China' : 'global';
   const switchEngine = () => {
-    dispatch(preferencesChanged({ mapEngine: otherEngine }));
+    store.dispatch(preferencesChanged({ mapEngine: otherEngine }));
     toast({
       icon: 'layers',
       tone: 'blue',
@@ -55,9 +48,8 @@ export const MapTab = () => {
   return (
     <View style={layout.fill} onLayout={onTabLayout}>
       {card.height > 0 && (
-        <FenceMap
-          scene={scene}
-          subject={subject}
+        <LiveMap
+          centrings={centrings}
           cover={{
             top: STATUS_ROW_HEIGHT,
             right: sizes.roundButton + space.lg,

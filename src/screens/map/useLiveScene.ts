@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { DogMarker, Scene } from '../../components/maps/scene';
 import { outlineOf } from '../../components/maps/sceneParts';
 import type { Subject } from '../../components/maps/useCamera';
@@ -25,9 +26,13 @@ const DOG_COLOUR: Partial<Record<Chip, string>> = {
 function useDogMarker(): DogMarker | null {
   const { clock } = useServices();
   const chip = useAppSelector(state => state.monitor.chip);
-  const live = useAppSelector(state => state.monitor.fix);
-  const stored = useAppSelector(selectLastFix);
-  const now = useNow(live?.measuredAt ?? 0);
+  // A map that nobody sees stays still, which saves the battery and keeps the Train control quick.
+  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isSeen = useIsFocused() && isForeground;
+  const isSameOrUnseen = (a: unknown, b: unknown) => a === b || !isSeen;
+  const live = useAppSelector(state => state.monitor.fix, isSameOrUnseen);
+  const stored = useAppSelector(selectLastFix, isSameOrUnseen);
+  const now = useNow(isSeen ? live?.measuredAt ?? 0 : null);
   const fix = live ?? stored;
   if (!fix) {
     return null;
