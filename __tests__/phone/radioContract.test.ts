@@ -241,6 +241,14 @@ describe.each([
       await expect(call.read(GATT.version)).rejects.toThrow();
     });
 
+    test('is lost even with no subscription to fail', async () => {
+      const call = dial();
+      await call.opened;
+      collar.setInRange(false);
+      await settle();
+      expect(call.onLost).toHaveBeenCalledTimes(1);
+    });
+
     test('says nothing after close, even of what was on its way', async () => {
       const call = await subscribed();
       collar.measure(FIX);
