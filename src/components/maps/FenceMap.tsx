@@ -21,12 +21,13 @@ import type { CameraHandle, MapEvent, Scene } from './scene';
 import { inDisplayDatum, placeOf } from './sceneParts';
 import { useCamera, type Subject } from './useCamera';
 
-export type EditEvent = Extract<MapEvent, { at: unknown }>;
+type EditEvent = Extract<MapEvent, { at: unknown }>;
 
 const NO_SOURCE = {
   china: 'Grid only: no China map is configured',
   global: 'Grid only: no Google Maps key is configured',
 };
+const GOOGLE_LOGO_HEIGHT = 28;
 const NO_TILES = 'Map tiles are unavailable';
 
 interface FenceMapProps {
@@ -40,17 +41,22 @@ interface FenceMapProps {
 export const FenceMap = ({ scene, subject, cover, onEdit }: FenceMapProps) => {
   const { maps, whereabouts } = useServices();
   const engineName = useAppSelector(selectMapEngine);
-  const [size, onLayout] = useLayoutSize();
-  const { requested, current, onMoved } = useCamera(subject, {
-    ...size,
-    ...cover,
-  });
   const [failedEngine, setFailedEngine] = useState<string | null>(null);
   const [hasGoogleFailed, setGoogleFailed] = useState(false);
   const view = useRef<CameraHandle>(null);
 
   const wantsGoogle = engineName === 'global' && maps.hasGoogleKey;
   const usesGoogle = wantsGoogle && !hasGoogleFailed;
+  // Google's logo must stay visible, so its map ends above whatever covers the bottom.
+  const raisedBy = usesGoogle ? cover.bottom : 0;
+  const bottom = cover.bottom - raisedBy;
+  const [size, onLayout] = useLayoutSize();
+  const { requested, current, onMoved } = useCamera(subject, {
+    ...size,
+    ...cover,
+    bottom,
+  });
+
   const tiles = engineName === 'china' ? maps.chinaTiles : maps.globalTiles;
   const datum = usesGoogle || !tiles ? 'wgs84' : tiles.datum;
   const { lat, lon } = placeOf(scene, current.centre);
@@ -99,7 +105,10 @@ export const FenceMap = ({ scene, subject, cover, onEdit }: FenceMapProps) => {
     onEvent,
   };
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+    <View
+      style={[StyleSheet.absoluteFill, { bottom: raisedBy }]}
+      onLayout={onLayout}
+    >
       {usesGoogle ? (
         <GoogleView
           {...viewProps}
@@ -109,7 +118,11 @@ export const FenceMap = ({ scene, subject, cover, onEdit }: FenceMapProps) => {
       ) : (
         <LeafletView {...viewProps} tiles={tiles} />
       )}
-      <MapLegend camera={current} note={noteOnTiles()} bottom={cover.bottom} />
+      <MapLegend
+        camera={current}
+        note={noteOnTiles()}
+        bottom={usesGoogle ? GOOGLE_LOGO_HEIGHT : bottom}
+      />
     </View>
   );
 };

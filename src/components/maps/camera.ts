@@ -29,7 +29,7 @@ export interface Viewport extends Cover {
 
 export const WORLD_CAMERA: Camera = { centre: { lat: 25, lon: 10 }, zoom: 1 };
 
-export const metresPerPoint = ({ centre, zoom }: Camera) =>
+const metresPerPoint = ({ centre, zoom }: Camera) =>
   (EQUATOR_M * cosLat(centre.lat)) / (WORLD_POINTS * 2 ** zoom);
 
 const clearHeight = ({ height, top, bottom }: Viewport) =>

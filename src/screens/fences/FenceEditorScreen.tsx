@@ -16,8 +16,8 @@ import { EditorMap } from './EditorMap';
 import { FenceFields } from './FenceFields';
 
 const DRAGGING_HINT = {
-  circle: 'Drag the centre, or long-press to move it',
-  polygon: 'Tap to add a corner, or drag one to move it',
+  circle: 'Long-press the map to move the centre',
+  polygon: 'Tap to add a corner; hold and drag to move one',
 };
 
 export const FenceEditorScreen = ({

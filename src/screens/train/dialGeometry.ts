@@ -14,7 +14,7 @@ export const RADIUS = {
 const HALF_GAP = 0.02;
 
 /** Clockwise quarter turns from the right. Shock is on top, farthest from a resting thumb. */
-export const QUARTER: Record<CommandKind, number> = {
+const QUARTER: Record<CommandKind, number> = {
   sound: 2,
   vibration: 1,
   shock: 3,
