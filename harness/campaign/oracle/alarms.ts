@@ -1,3 +1,4 @@
+import type { Report } from '../happenings';
 import { LINE_M, type TrueAlarm, type Truth } from './truth';
 
 export const ALARM_MS = 180_000;
@@ -11,7 +12,16 @@ export function checkAlarms(truth: Truth) {
   let wasInside = false;
 
   const log = () => stage.app?.store.getState().alarms ?? [];
-  const isNewestInside = () => truth.outsideM(truth.newest?.position) <= LINE_M;
+  const isInside = ({ position }: Report) => truth.outsideM(position) <= LINE_M;
+
+  /** The last position heard, or any that may still be waiting for the uptime to be read. */
+  function isLastSeenInside() {
+    const fixes = truth.heard.filter(({ position }) => position);
+    const lastAtMs = Math.max(...fixes.map(({ atMs }) => atMs));
+    return fixes
+      .filter(({ atMs }) => atMs === lastAtMs || truth.isClockInDoubt())
+      .some(isInside);
+  }
 
   function begin(): TrueAlarm {
     const outside = truth.heard.filter(
@@ -46,7 +56,7 @@ export function checkAlarms(truth: Truth) {
       `ended as ${entry?.endReason} after ${ranMs} ms`,
     );
     truth.alarm = null;
-    wasInside = isNewestInside();
+    wasInside = isLastSeenInside();
   }
 
   function inspect({ startedAtMs, cutOffBy }: TrueAlarm) {
@@ -69,10 +79,8 @@ export function checkAlarms(truth: Truth) {
     })
     .on('dismissed', id => id === 'alarm' && truth.alarm && end());
   happenings
-    .on('heard', ({ position }) => {
-      wasInside ||= truth.outsideM(position) <= LINE_M;
-    })
-    .on('armed', () => (wasInside ||= isNewestInside()))
+    .on('heard', report => (wasInside ||= isInside(report)))
+    .on('armed', () => (wasInside ||= isLastSeenInside()))
     .on('disarming', () => (wasInside = false))
     .on('opened', () => {
       log().forEach(({ id }) => logged.add(id));
