@@ -36,6 +36,7 @@ export function checkRecords(truth: Truth) {
   let warnedAtMs = -Infinity;
   let launchedAtMs = 0;
   let isOpen = false;
+  let wasReading = false;
 
   function note(state: RootState) {
     const last = versions.at(-1);
@@ -75,14 +76,16 @@ export function checkRecords(truth: Truth) {
 
   function inspect(state: RootState) {
     const { hasUnsavedChanges, storage } = state.device;
+    // What failed to load waits for the owner, who may have tried again a moment ago.
+    const isReading = storage.is === 'reading' || storage.is === 'slow';
+    const isStuck = isReading && wasReading;
+    wasReading = isReading;
     const isAwake = faults.isClearOf(STOPPAGES, SAVED_WITHIN_MS);
     const sinceLaunchMs = time.now() - launchedAtMs;
     if (
       sinceLaunchMs > RECOVERY_MS &&
       faults.isClearOf([...STORAGE_FAULTS, ...STOPPAGES], RECOVERY_MS)
     ) {
-      // What failed to load waits for the owner to try again.
-      const isStuck = storage.is === 'reading' || storage.is === 'slow';
       expect('savedOrTold', !hasUnsavedChanges && !isStuck, storage.is);
     }
     if (
