@@ -36,6 +36,7 @@ export async function tour(
   await demo.field('Nickname').fill(names.dog);
   await see('nickname');
   await tap('Save collar');
+  await demo.map.locator('img.leaflet-tile-loaded').first().waitFor();
   await see('map-empty');
   await openTab('Fences');
   await see('fences-empty');
@@ -44,7 +45,7 @@ export async function tour(
   await demo.choose('Polygon');
   for (const [x, y] of [
     [-70, -20],
-    [50, 60],
+    [50, 55],
     [60, -20],
     [-60, 40],
   ] as const) {

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { space } from '../../theme/metrics';
-import type { Tone } from '../../theme/palette';
+import { usePalette, type Tone } from '../../theme/palette';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconDisc, type IconName } from '../common/Icon';
@@ -26,7 +26,11 @@ const ToastCard = ({ props, isVisible }: ToastConfigParams<ToastMessage>) => (
   <Card
     testID="toast"
     aria-hidden={!isVisible}
-    style={[layout.row, styles.card]}
+    style={[
+      layout.row,
+      styles.card,
+      { borderColor: usePalette()[props.tone].mark },
+    ]}
   >
     <IconDisc name={props.icon} tone={props.tone} size={36} />
     <View style={layout.fill}>
@@ -43,7 +47,10 @@ const ToastCard = ({ props, isVisible }: ToastConfigParams<ToastMessage>) => (
 );
 
 // The library mounts its default type before the first toast, hidden.
-const CONFIG = { card: ToastCard, success: () => null };
+const CONFIG = {
+  card: (params: ToastConfigParams<ToastMessage>) => <ToastCard {...params} />,
+  success: () => null,
+};
 
 export const ToastHost = () => (
   <View style={styles.layer}>
@@ -65,7 +72,8 @@ const styles = StyleSheet.create({
   card: {
     width: '92%',
     maxWidth: 420,
-    padding: space.sm,
+    padding: 6,
+    borderWidth: 1.5,
     pointerEvents: 'none',
   },
 });

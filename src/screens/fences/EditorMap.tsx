@@ -91,6 +91,6 @@ export const EditorMap = ({
 };
 
 const styles = StyleSheet.create({
-  map: { flex: 1.05, overflow: 'hidden' },
+  map: { flexGrow: 6, flexBasis: SEARCH_HEIGHT + space.sm, overflow: 'hidden' },
   undo: { position: 'absolute', right: space.lg, bottom: space.sm },
 });

@@ -106,5 +106,6 @@ export const FenceEditorScreen = ({
 
 const styles = StyleSheet.create({
   status: { padding: space.sm },
-  form: { flex: 1, minHeight: 170 },
+  // The map gives way first, so that a keyboard leaves a field and its error in view.
+  form: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
 });
