@@ -1,9 +1,17 @@
 import { z } from 'zod';
 import { polygonFault } from '../src/domain/fenceShape';
-import { commandKindSchema, fenceRulesSchema } from '../src/domain/records';
+import {
+  commandKindSchema,
+  fenceRulesSchema,
+  fenceSchema,
+} from '../src/domain/records';
 
 const LONGEST_S = 31 * 86_400;
 const seconds = z.number().min(-LONGEST_S).max(LONGEST_S);
+
+const FENCE_FIELDS = fenceSchema.options.flatMap(({ shape }) =>
+  Object.keys(shape),
+);
 
 const stepOf = <Action extends string, Fields extends z.ZodRawShape>(
   actions: [Action, ...Action[]],
@@ -39,7 +47,7 @@ const stepSchema = z.discriminatedUnion('do', [
   stepOf(['shiftClock'], { seconds: z.number().min(-1e10).max(1e10) }),
 ]);
 
-const fenceSchema = fenceRulesSchema.superRefine((fence, context) => {
+const validFence = fenceRulesSchema.superRefine((fence, context) => {
   const fault = fence.shape === 'polygon' && polygonFault(fence.vertices, 'ft');
   if (fault) {
     context.addIssue(fault);
@@ -48,7 +56,7 @@ const fenceSchema = fenceRulesSchema.superRefine((fence, context) => {
 
 const scenarioSchema = z
   .object({
-    fence: fenceSchema,
+    fence: validFence,
     steps: z.array(stepSchema),
     until: seconds.min(0),
   })
@@ -67,8 +75,11 @@ const scenarioSchema = z
       } else if (step.do === 'repeat' && step.back >= positions) {
         refuse('the collar has not sent that many positions yet');
       } else if (step.do === 'editFence') {
+        Object.keys(step.changes)
+          .filter(field => !FENCE_FIELDS.includes(field))
+          .forEach(field => refuse(`a fence has no field "${field}"`));
         edited = { ...edited, ...step.changes };
-        const [issue] = fenceSchema.safeParse(edited).error?.issues ?? [];
+        const [issue] = validFence.safeParse(edited).error?.issues ?? [];
         if (issue) {
           refuse(issue.message, 'changes', ...issue.path);
         }

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { unparse } from 'papaparse';
 import type { AlarmEvent, Collar, CommandLog, Fence } from './records';
 
@@ -44,7 +44,7 @@ export function historyCsv(
   const nicknames = new Map(collars.map(c => [c.id, c.nickname]));
   const fenceNames = new Map(fences.map(f => [f.id, f.name]));
   const data = entries.map(entry => ({
-    time: format(entryTime(entry), "yyyy-MM-dd'T'HH:mm:ssxxx"),
+    time: formatISO(entryTime(entry)),
     collar: nicknames.get(entry.collarId),
     ...(isAlarm(entry)
       ? {

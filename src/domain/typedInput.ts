@@ -28,7 +28,7 @@ const radiusIn = (units: Units, feet: number) =>
 export const radiusText = (radiusFt: number, units: Units) =>
   String(Number(radiusIn(units, radiusFt).toFixed(1)));
 
-export const radiusRange = (units: Units) =>
+const radiusRange = (units: Units) =>
   `${formatNumber(radiusIn(units, RADIUS_FT.min), 2)}–${formatNumber(
     radiusIn(units, RADIUS_FT.max),
     2,

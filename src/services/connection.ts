@@ -1,7 +1,7 @@
 import type { CollarLink } from '../collar/collarLink';
 import type { LinkEvent } from '../collar/inbox';
 import { isConnected } from '../domain/monitor/state';
-import { selectActiveCollar } from '../store/selectors';
+import { selectActiveCollar, selectCanUseRadio } from '../store/selectors';
 import { activeCollarReported } from '../store/slices/collars';
 import { fixReceived } from '../store/slices/fixes';
 import { observe } from '../store/store';
@@ -50,14 +50,10 @@ export function startConnection(
     store,
     state => selectActiveCollar(state)?.bleId ?? null,
     bleId => {
-      monitoring.changeCollar(hadCollar);
+      monitoring.handle({ type: 'collarChanged', hadOne: hadCollar });
       hadCollar = bleId !== null;
       link.setCollar(bleId);
     },
   );
-  observe(
-    store,
-    ({ device }) => device.radio === 'on' && device.bluetooth === 'granted',
-    isOn => link.setRadioOn(isOn),
-  );
+  observe(store, selectCanUseRadio, isOn => link.setRadioOn(isOn));
 }

@@ -84,13 +84,6 @@ export function createMonitoring(
         handle({ type: 'fenceChanged', fence: fence ?? null }),
       );
     },
-    /** Another dog has not earned the allowance, and a switch and back must not hide a lost link. */
-    changeCollar(hadOne: boolean) {
-      handle({ type: 'collarChanged' });
-      if (hadOne) {
-        state = { ...state, shocksLeft: 0 };
-      }
-    },
     /** Answers why it could not, or null. */
     arm() {
       const refusal = armRefusal(state, timeline.now());

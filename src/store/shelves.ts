@@ -13,7 +13,7 @@ import {
 import type { KeyValueStorage } from '../ports/device';
 import type { RootState } from './store';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** One storage key and the slices kept under it, so that a busy slice does not rewrite a large one. */
 export interface Shelf {

@@ -38,7 +38,8 @@ export interface MonitorState {
 
 export type MonitorEvent =
   | { type: 'tick' | 'arm' | 'disarm' | 'stop' | 'noPosition' }
-  | { type: 'shockSent' | 'collarChanged' }
+  | { type: 'shockSent' }
+  | { type: 'collarChanged'; hadOne: boolean }
   | { type: 'fix'; fix: Fix }
   | { type: 'link'; state: CollarState }
   | { type: 'battery'; pct: number }

@@ -157,7 +157,9 @@ function applyEvent(turn: Turn, event: MonitorEvent) {
       break;
     case 'collarChanged': {
       disarm(turn);
-      const { fence, boundary, lastFrameAt, shocksLeft } = state;
+      const { fence, boundary, lastFrameAt } = state;
+      // Another dog has not earned the allowance, and a switch and back must not hide a lost link.
+      const shocksLeft = event.hadOne ? 0 : state.shocksLeft;
       turn.state = {
         ...initialMonitor(shocksLeft),
         fence,
