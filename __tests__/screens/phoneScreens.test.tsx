@@ -22,7 +22,8 @@ async function openApp(tab) {
   const pass = ms => act(() => world.time.advance(ms));
   await pass(0);
   fireEvent.press(screen.getByRole('tab', { name: tab }));
-  await pass(0);
+  // The tab navigator finishes its change on a short real timer.
+  await act(() => new Promise(resolve => setTimeout(resolve, 100)));
   return { world, store, pass };
 }
 

@@ -7,8 +7,3 @@ jest.mock(
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({}));
-
-// Navigation's own timers would update it outside act; the harness needs the real setImmediate.
-jest.useFakeTimers({
-  doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
-});
