@@ -40,6 +40,9 @@ export interface StatusMessage {
   isAsleep: boolean;
 }
 
+/** Sequence numbers wrap at 16 bits. */
+export const SEQUENCE_COUNT = 0x10000;
+
 export interface Frame {
   sequence: number;
   expiryUptimeMs: number;

@@ -6,6 +6,7 @@ import {
   frameCodec,
   GATT,
   positionCodec,
+  SEQUENCE_COUNT,
   statusCodec,
   type AckResult,
 } from './fencesBle';
@@ -18,7 +19,6 @@ const HANDSHAKE_MS = 10_000;
 const ANSWER_MS = 5000;
 const ANCHOR_PERIOD_MS = 60_000;
 const READS_PER_ANCHOR = 6;
-const SEQUENCE_COUNT = 0x10000;
 
 export type Receipt = AckResult | 'writeFailed';
 export type WriteResult = 'written' | 'busy' | 'disconnected';

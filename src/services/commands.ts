@@ -71,7 +71,7 @@ export function createCommands(
     }
     lastSentAt = clock.monotonicMs();
     const id = uuid();
-    const sent = { id, kind, intensity, sentAt: clock.wallMs() };
+    const sent = { id, kind, intensity };
     const stopWaiting = timeline.after(ACK_WAIT_MS, () => settle('noResponse'));
 
     function settle(outcome: CommandOutcome) {
@@ -94,7 +94,12 @@ export function createCommands(
     store.dispatch(commandSent({ ...sent, outcome: 'sent' }));
     store.dispatch(
       commandLog.added({
-        entry: { ...sent, collarId: collar.id, acked: false },
+        entry: {
+          ...sent,
+          collarId: collar.id,
+          sentAt: clock.wallMs(),
+          acked: false,
+        },
       }),
     );
     tell('sent');

@@ -15,7 +15,6 @@ export interface RecentCommand {
   id: string;
   kind: CommandKind;
   intensity: number | null;
-  sentAt: number;
   outcome: CommandOutcome;
 }
 
